@@ -1,0 +1,18 @@
+import { format } from "node:util";
+
+let consoleMessages = [];
+
+beforeEach(() => {
+  consoleMessages = [];
+  for (const method of ["error", "warn"]) {
+    jest.spyOn(console, method).mockImplementation((...values) => {
+      consoleMessages.push(`console.${method}: ${format(...values)}`);
+    });
+  }
+});
+
+afterEach(() => {
+  if (consoleMessages.length > 0) {
+    throw new Error(`Unexpected output:\n${consoleMessages.join("\n")}`);
+  }
+});
