@@ -1,0 +1,3 @@
+<resources>
+    <color name="app_background">#14172A</color>
+</resources>

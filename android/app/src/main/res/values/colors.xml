@@ -1,0 +1,3 @@
+<resources>
+    <color name="app_background">#FFF9F0</color>
+</resources>
