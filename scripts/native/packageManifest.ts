@@ -6,6 +6,7 @@ export interface PackageManifest {
   version: string;
   license: string;
   author?: string | { name: string };
+  dependencies?: Record<string, string>;
   codegenConfig?: { name: string };
 }
 
