@@ -1,0 +1,5 @@
+/** The non-deterministic inputs from which pure functions create records. */
+export interface RecordContext {
+  now: Date;
+  createId(): string;
+}
