@@ -31,7 +31,8 @@ const PURE_CORE_DIRECTORIES = [
 ];
 
 const DEVELOPMENT_IMPORTS = {
-  regex: "^(\\.\\./)+(dev|scripts|test)/|^(react-dom|react-native-web|sql\\.js)",
+  regex:
+    "^(\\.\\./)+(dev|scripts|test)/|^(react-dom|react-native-web|sql\\.js)",
   message: "src/ must not import development code.",
 };
 const DATE_FNS_INDEX_IMPORTS = {

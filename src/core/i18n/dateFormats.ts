@@ -1,0 +1,42 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import type { TFunction } from "i18next";
+
+import { getDayPeriod } from "../time/timeOfDay";
+
+// The Korean patterns are numeric and the day period is a translation, so no
+// date-fns locale besides the default English one is bundled.
+
+export function formatDay(t: TFunction, date: Date): string {
+  return format(date, t("dates.dayPattern"));
+}
+
+export function formatAxisDay(t: TFunction, date: Date): string {
+  return format(date, t("dates.axisPattern"));
+}
+
+export function formatRelativeDay(t: TFunction, date: Date, now: Date): string {
+  switch (differenceInCalendarDays(now, date)) {
+    case 0:
+      return t("dates.today");
+    case 1:
+      return t("dates.yesterday");
+    default:
+      return date.getFullYear() === now.getFullYear()
+        ? formatDay(t, date)
+        : format(date, t("dates.yearPattern"));
+  }
+}
+
+export function formatTimeOfDay(
+  t: TFunction,
+  date: Date,
+  uses24HourClock: boolean,
+): string {
+  return uses24HourClock
+    ? format(date, "HH:mm")
+    : t("dates.timeWithPeriod", {
+        time: format(date, "h:mm"),
+        period: t(`dates.${getDayPeriod(date.getHours())}`),
+      });
+}
