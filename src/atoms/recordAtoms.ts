@@ -1,5 +1,6 @@
 import { atom } from "jotai";
 
+import { abandonAttempt } from "../core/grading/attemptTransitions";
 import { deleteAllAttempts } from "../core/storage/attemptRepository";
 import {
   deleteAllSets,
@@ -9,8 +10,14 @@ import {
 import { updateSettings } from "../core/storage/settingsRepository";
 import { getLevelId } from "../models/Level";
 import type { SetWithProblems } from "../models/ProblemSet";
+import { findInterruptedAttempt } from "./attemptQueries";
 import { snackbarMessageAtom } from "./interfaceAtoms";
-import { pendingAttemptsAtom, writeStorageAtom } from "./storageAtoms";
+import {
+  pendingAttemptsAtom,
+  saveAttemptAtom,
+  storageStateAtom,
+  writeStorageAtom,
+} from "./storageAtoms";
 
 /** Stores `problemSet` and its level, and returns whether the write committed. */
 export const saveSetAtom = atom(
@@ -20,6 +27,17 @@ export const saveSetAtom = atom(
       insertSet(database, problemSet);
       updateSettings(database, { lastLevelUsed: getLevelId(problemSet) });
     }),
+);
+
+/** Marks the set's interrupted attempt, if any, as abandoned. */
+export const abandonInterruptedAttemptAtom = atom(
+  null,
+  (get, set, setId: string) => {
+    const attempt = findInterruptedAttempt(get(storageStateAtom), setId);
+    if (attempt) {
+      set(saveAttemptAtom, abandonAttempt(attempt));
+    }
+  },
 );
 
 export const deleteSetAtom = atom(null, (_get, set, setId: string) => {

@@ -15,7 +15,8 @@ function useHomeRedirect(isRecordMissing: boolean): void {
   const navigation = useNavigation();
   useFocusEffect(
     useCallback(() => {
-      if (isRecordMissing) {
+      // A screen can lack two records; only the first redirect finds it focused.
+      if (isRecordMissing && navigation.isFocused()) {
         navigation.dispatch(StackActions.popToTop());
       }
     }, [isRecordMissing, navigation]),

@@ -16,3 +16,13 @@ export interface AttemptWithResponses extends Attempt {
   /** In the order of the set's problems. */
   responses: Response[];
 }
+
+export function findResponse(
+  attempt: AttemptWithResponses,
+  problemId: string,
+): Response | null {
+  return (
+    attempt.responses.find((response) => response.problemId === problemId) ??
+    null
+  );
+}

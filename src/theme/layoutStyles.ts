@@ -10,6 +10,7 @@ const centeredColumn = {
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
+  stack: { gap: spacing.sm },
   row: { alignItems: "center", flexDirection: "row", gap: spacing.md },
   /** A row whose children move to a new line at large font scales. */
   wrappingRow: {

@@ -11,6 +11,7 @@ export const radius = {
   badge: 12,
   tile: 16,
   card: 20,
+  dialog: 28,
   pill: 32,
 } as const;
 

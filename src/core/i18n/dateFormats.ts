@@ -2,7 +2,13 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import type { TFunction } from "i18next";
 
-import { getDayPeriod } from "../time/timeOfDay";
+import { wrapHour } from "../time/clockArithmetic";
+import { formatClockTime } from "../time/formatClockTime";
+import {
+  getDayPeriod,
+  serializeTimeOfDay,
+  type TimeOfDay,
+} from "../time/timeOfDay";
 
 // The Korean patterns are numeric and the day period is a translation, so no
 // date-fns locale besides the default English one is bundled.
@@ -30,13 +36,14 @@ export function formatRelativeDay(t: TFunction, date: Date, now: Date): string {
 
 export function formatTimeOfDay(
   t: TFunction,
-  date: Date,
+  time: TimeOfDay,
   uses24HourClock: boolean,
 ): string {
-  return uses24HourClock
-    ? format(date, "HH:mm")
-    : t("dates.timeWithPeriod", {
-        time: format(date, "h:mm"),
-        period: t(`dates.${getDayPeriod(date.getHours())}`),
-      });
+  if (uses24HourClock) {
+    return serializeTimeOfDay(time);
+  }
+  return t("dates.timeWithPeriod", {
+    time: formatClockTime({ hour: wrapHour(time.hours), minute: time.minutes }),
+    period: t(`dates.${getDayPeriod(time)}`),
+  });
 }

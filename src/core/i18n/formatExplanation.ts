@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 
 import type { ClockTime } from "../../models/ClockTime";
+import type { MistakeCause } from "../../models/MistakeCause";
 import {
   getCorrectTime,
   getShownTime,
@@ -10,12 +11,13 @@ import {
   listSolutionSteps,
   type SolutionStep,
 } from "../explanation/listSolutionSteps";
-import type { MistakePattern } from "../explanation/recognizePattern";
+import { recognizePattern } from "../explanation/recognizePattern";
 import { formatTwoDigits } from "../time/formatClockTime";
 import { formatDuration } from "./textFormats";
 
 /** `summary` and `steps` may contain <hour> and <minute> tags. */
 interface ExplanationText {
+  title: string;
   summary: string;
   steps: string[];
   question: string;
@@ -43,8 +45,9 @@ export function formatExplanation(
   t: TFunction,
   problem: ProblemContent,
   answer: ClockTime,
-  pattern: MistakePattern,
+  cause: MistakeCause,
 ): ExplanationText {
+  const pattern = recognizePattern(problem, answer, cause);
   const values = {
     start: formatSentenceTime(t, getShownTime(problem)),
     duration: formatDuration(t, problem.elapsedMinutes ?? 0, "long"),
@@ -57,6 +60,9 @@ export function formatExplanation(
     givenMinutes: formatDuration(t, answer.minute, "long"),
   };
   return {
+    title: t(`explanation.patterns.${pattern}.title`, {
+      cause: t(`causes.${cause}`),
+    }),
     summary: t(`explanation.patterns.${pattern}.summary`, values),
     steps: listSolutionSteps(problem).map((step) => formatStep(t, step)),
     question: t(`explanation.patterns.${pattern}.question`, values),

@@ -4,16 +4,23 @@ import type { ClockTime } from "../../models/ClockTime";
 import type { Level } from "../../models/Level";
 import { isTargetCause, type MistakeCause } from "../../models/MistakeCause";
 import { getShownTime, type ProblemContent } from "../../models/Problem";
-import { CAUSE_EXAMPLES } from "../explanation/causeExamples";
+import type { Score } from "../../models/Score";
+import { CAUSE_EXAMPLES } from "../explanation/examples";
 import {
   createHourStep,
   createMinuteStep,
 } from "../explanation/listSolutionSteps";
+import { getAccuracyPercent } from "../statistics/accuracy";
 import { splitDuration } from "../time/clockArithmetic";
 import { formatClockTime } from "../time/formatClockTime";
 
 export function formatLevel(t: TFunction, { kind, unit }: Level): string {
-  return `${t(`kinds.${kind}`)} · ${t(`units.${unit}`)}`;
+  return t(`levels.${kind}`, { unit: t(`units.${unit}`) });
+}
+
+export function formatAccuracy(score: Score): string {
+  const percent = getAccuracyPercent(score);
+  return percent === null ? "–" : `${percent}%`;
 }
 
 export function formatTarget(t: TFunction, cause: MistakeCause): string {

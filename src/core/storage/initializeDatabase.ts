@@ -13,6 +13,13 @@ export class SchemaVersionError extends Error {
   }
 }
 
+/** Applies the pragmas that SQLite resets for each connection. */
+export function configureConnection(database: SqlDatabase): void {
+  database.executeSql("PRAGMA foreign_keys = ON");
+  // Overwrites deleted rows with zeros, so cleared records leave the file.
+  database.executeSql("PRAGMA secure_delete = ON");
+}
+
 /**
  * Configures the connection and applies each outstanding migration in its own
  * transaction.
@@ -27,9 +34,7 @@ export function initializeDatabase(database: SqlDatabase): void {
     throw new SchemaVersionError(storedVersion, MIGRATIONS.length);
   }
 
-  database.executeSql("PRAGMA foreign_keys = ON");
-  // Overwrites deleted rows with zeros, so cleared records leave the file.
-  database.executeSql("PRAGMA secure_delete = ON");
+  configureConnection(database);
 
   MIGRATIONS.slice(storedVersion).forEach((statements, index) => {
     runTransaction(database, () => {

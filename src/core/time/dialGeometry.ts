@@ -1,8 +1,8 @@
 import type { ClockTime } from "../../models/ClockTime";
 import { HOURS_PER_DIAL, MINUTES_PER_HOUR } from "./clockArithmetic";
 
-export const DIAL_VIEW_BOX_SIZE = 200;
-export const DIAL_CENTER = DIAL_VIEW_BOX_SIZE / 2;
+export const DIAL_VIEW_BOX = "0 0 200 200";
+export const DIAL_CENTER = 100;
 
 /** In view box units. The inset face leaves room for the minute numbers. */
 export const FACE_RADII = { full: 96, inset: 77 } as const;

@@ -1,7 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { set } from "date-fns/set";
 
-import { HOURS_PER_DIAL } from "./clockArithmetic";
+import { HOURS_PER_DIAL, wrapValue } from "./clockArithmetic";
 import { formatTwoDigits } from "./formatClockTime";
 
 /** A local time on the 24-hour clock: `hours` is 0–23. */
@@ -10,10 +10,27 @@ export interface TimeOfDay {
   minutes: number;
 }
 
-export const DAY_PERIODS = ["am", "pm"] as const;
+const HOURS_PER_DAY = 24;
 
-export function getDayPeriod(hours: number): (typeof DAY_PERIODS)[number] {
+export const DAY_PERIODS = ["am", "pm"] as const;
+type DayPeriod = (typeof DAY_PERIODS)[number];
+
+export function addHoursOfDay(time: TimeOfDay, hourCount: number): TimeOfDay {
+  return { ...time, hours: wrapValue(time.hours + hourCount, HOURS_PER_DAY) };
+}
+
+export function getDayPeriod({ hours }: TimeOfDay): DayPeriod {
   return hours < HOURS_PER_DIAL ? "am" : "pm";
+}
+
+export function setDayPeriod(time: TimeOfDay, period: DayPeriod): TimeOfDay {
+  return getDayPeriod(time) === period
+    ? time
+    : addHoursOfDay(time, HOURS_PER_DIAL);
+}
+
+export function getTimeOfDay(date: Date): TimeOfDay {
+  return { hours: date.getHours(), minutes: date.getMinutes() };
 }
 
 export function parseTimeOfDay(timeHHmm: string): TimeOfDay {
@@ -28,7 +45,7 @@ export function serializeTimeOfDay({ hours, minutes }: TimeOfDay): string {
   return `${formatTwoDigits(hours)}:${formatTwoDigits(minutes)}`;
 }
 
-export function setTimeOfDay(date: Date, timeHHmm: string): Date {
+function setTimeOfDay(date: Date, timeHHmm: string): Date {
   return set(date, {
     ...parseTimeOfDay(timeHHmm),
     seconds: 0,

@@ -3,7 +3,7 @@ import { formatClockTime } from "../time/formatClockTime";
 import { ANSWER_KEY_BOX, type TextBox } from "./pageGeometry";
 
 const MAX_CELL_WIDTH = 19;
-const MAX_FONT_SIZE = 3.4;
+const MAX_FONT_SIZE = 3.2;
 
 /** The width of "12:55" in Nunito ExtraBold (2.66 em) plus padding. */
 const CELL_WIDTH_IN_EM = 2.97;

@@ -1,7 +1,16 @@
 import type { ClockTime } from "../../models/ClockTime";
+import type { TimeUnit } from "../../models/Level";
 import type { TargetCause } from "../../models/MistakeCause";
 import type { ProblemContent } from "../../models/Problem";
 import { createProblemContent } from "../generation/createProblemContent";
+
+/** One typical time per unit, shown wherever units are listed. */
+export const UNIT_EXAMPLES: Record<TimeUnit, ClockTime> = {
+  hour: { hour: 3, minute: 0 },
+  half: { hour: 3, minute: 30 },
+  five: { hour: 3, minute: 40 },
+  one: { hour: 3, minute: 47 },
+};
 
 /** One typical wrong answer per cause, shown wherever causes are listed. */
 export const CAUSE_EXAMPLES: Record<

@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+
+import { layoutStyles } from "../theme/layoutStyles";
+import { spacing } from "../theme/spacing";
+import { ActionButton, type ActionButtonProps } from "./ActionButton";
+import { AppText } from "./AppText";
+import { MascotAvatar } from "./MascotAvatar";
+
+const MAX_MASCOT_SIZE = 240;
+const MASCOT_HEIGHT_RATIO = 0.28;
+
+interface EmptyStateProps {
+  title: string;
+  message: string;
+  action?: ActionButtonProps;
+}
+
+export function EmptyState({
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactElement {
+  const { height } = useSafeAreaFrame();
+
+  return (
+    <View style={styles.container}>
+      <MascotAvatar
+        size={Math.min(MASCOT_HEIGHT_RATIO * height, MAX_MASCOT_SIZE)}
+      />
+      <AppText role="heading" variant="headlineMedium" style={styles.title}>
+        {title}
+      </AppText>
+      <AppText
+        variant="bodyLarge"
+        color="onSurfaceVariant"
+        style={layoutStyles.centeredText}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <ActionButton
+          mode="filled"
+          size="medium"
+          style={styles.action}
+          {...action}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: "center",
+    flexGrow: 1,
+    gap: spacing.sm,
+    justifyContent: "center",
+    padding: spacing.sm,
+    paddingBottom: spacing.xxl,
+  },
+  title: { marginTop: spacing.md, textAlign: "center" },
+  action: { marginTop: spacing.lg, minWidth: 168 },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../theme/spacing";
+import { AppText } from "./AppText";
+
+interface SectionProps {
+  title: string;
+  children?: ReactNode;
+}
+
+export function Section({ title, children }: SectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="titleSmall" color="onSurfaceVariant">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, marginTop: spacing.sm },
+});

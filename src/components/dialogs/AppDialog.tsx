@@ -1,0 +1,125 @@
+import { useSetAtom } from "jotai";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Portal } from "react-native-paper";
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
+
+import { isDialogOpenAtom } from "../../atoms/interfaceAtoms";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useIsLandscape } from "../../hooks/useIsLandscape";
+import { layoutStyles } from "../../theme/layoutStyles";
+import { radius, spacing } from "../../theme/spacing";
+import { useAppTheme } from "../../theme/themes";
+import { COMPACT_FONT_SCALE_LIMIT } from "../../theme/typography";
+import { ActionButton, type ActionButtonProps } from "../ActionButton";
+import { AppText } from "../AppText";
+import { DoubleTapGuard } from "../DoubleTapGuard";
+
+const MAX_PORTRAIT_WIDTH = 348;
+const MAX_LANDSCAPE_WIDTH = 560;
+
+export interface AppDialogProps {
+  title: string;
+  message?: string;
+  /** Rendered at the dialog's full width, below `message`. */
+  children?: ReactNode;
+  confirmAction?: ActionButtonProps;
+  onDismiss(): void;
+}
+
+/** Visible while mounted, so each opening starts with new state. */
+export function AppDialog({
+  title,
+  message,
+  children,
+  confirmAction,
+  onDismiss,
+}: AppDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const setIsDialogOpen = useSetAtom(isDialogOpenAtom);
+  const { top, bottom } = useSafeAreaInsets();
+  const maxHeight = useSafeAreaFrame().height - top - bottom - 2 * spacing.md;
+  const maxWidth = useIsLandscape() ? MAX_LANDSCAPE_WIDTH : MAX_PORTRAIT_WIDTH;
+  useAnnouncement(title);
+
+  useEffect(() => {
+    setIsDialogOpen(true);
+    return () => setIsDialogOpen(false);
+  }, [setIsDialogOpen]);
+
+  return (
+    <Portal>
+      {/* Paper's Dialog cannot translate the backdrop's accessibility label. */}
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t("common.close")}
+        style={styles.overlay}
+        contentContainerStyle={[
+          styles.surface,
+          { backgroundColor: colors.elevation.level3, maxWidth },
+        ]}
+      >
+        <DoubleTapGuard
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.dialog, { maxHeight }]}
+        >
+          <ScrollView>
+            <View style={styles.text}>
+              <AppText
+                role="heading"
+                variant="headlineSmall"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              >
+                {title}
+              </AppText>
+              {message !== undefined && (
+                <AppText variant="bodyLarge" color="onSurfaceVariant">
+                  {message}
+                </AppText>
+              )}
+            </View>
+            <View style={styles.content}>{children}</View>
+          </ScrollView>
+          <View style={[layoutStyles.wrappingRow, styles.actions]}>
+            <ActionButton
+              mode="text"
+              label={t("common.cancel")}
+              onPress={onDismiss}
+            />
+            {confirmAction && (
+              <ActionButton
+                mode="text"
+                {...confirmAction}
+                onPress={() => {
+                  onDismiss();
+                  confirmAction.onPress();
+                }}
+              />
+            )}
+          </View>
+        </DoubleTapGuard>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { alignItems: "center", padding: spacing.md },
+  surface: { borderRadius: radius.dialog, width: "100%" },
+  dialog: { paddingTop: spacing.lg },
+  text: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+  },
+  content: { paddingHorizontal: spacing.sm },
+  actions: { justifyContent: "flex-end", padding: spacing.sm },
+});
