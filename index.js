@@ -1,9 +1,13 @@
-/**
- * @format
- */
+import { AppRegistry } from "react-native";
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { name as appName } from "./app.json";
+import { App } from "./src/app/App";
+import { createDeviceServices } from "./src/core/platform/device/createDeviceServices";
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createDeviceServices();
+
+function DeviceApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => DeviceApp);
