@@ -1,0 +1,31 @@
+import path from "node:path";
+
+import { build, type InlineConfig, preview } from "vite";
+
+interface PreviewServer {
+  baseURL: string;
+  closeServer(): Promise<void>;
+}
+
+/** Builds the page in `rootDirectory` for production and serves it on loopback. */
+export async function serveProductionBuild(
+  rootDirectory: string,
+): Promise<PreviewServer> {
+  const config: InlineConfig = {
+    configFile: "dev/vite.config.mts",
+    root: rootDirectory,
+    logLevel: "error",
+    build: {
+      outDir: path.resolve("build/web", rootDirectory),
+      emptyOutDir: true,
+    },
+    preview: { port: 0 },
+  };
+  await build(config);
+  const server = await preview(config);
+  const baseURL = server.resolvedUrls?.local[0];
+  if (!baseURL) {
+    throw new Error(`Vite reported no local URL for root "${rootDirectory}"`);
+  }
+  return { baseURL, closeServer: () => server.close() };
+}
