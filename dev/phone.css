@@ -34,5 +34,6 @@ body {
 }
 
 #phone * {
+  overflow-anchor: none;
   scrollbar-width: none;
 }

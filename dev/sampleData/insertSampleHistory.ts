@@ -52,9 +52,13 @@ const HISTORY: HistoryEntry[] = [
     { targetCause: "beforeHour" },
     ["beforeHour", "beforeHour", "beforeHour"],
   ],
-  [3, { count: 12 }, ["beforeHour"]],
+  [3, { count: 12 }, ["hourOffByOne", "fivesMiscount"]],
   [1, { kind: "elapsed", unit: "half", count: 12 }, null],
-  [0, { targetCause: "beforeHour" }, ["beforeHour", "beforeHour"]],
+  [
+    0,
+    { targetCause: "beforeHour", count: 15 },
+    ["beforeHour", "beforeHour", "beforeHour"],
+  ],
 ];
 
 /** Answers each problem with the first remaining cause that it allows, or correctly. */

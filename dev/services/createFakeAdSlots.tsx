@@ -16,7 +16,9 @@ export function createFakeAdSlots(
   return {
     showBanner: () =>
       getMode() === "shown" && (
-        <Text style={styles.banner}>Sample banner ad</Text>
+        <Text allowFontScaling={false} style={styles.banner}>
+          Sample banner ad
+        </Text>
       ),
 
     async showInterstitial(signal) {

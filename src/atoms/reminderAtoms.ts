@@ -29,10 +29,15 @@ const revertReminderAtom = atom(null, (get, set, failure: ReminderFailure) => {
 const applyReminderSettingsAtom = atom(null, async (get, set) => {
   const { reminderScheduler } = get(dependenciesAtom).services;
   try {
+    const isPermitted = (await reminderScheduler.getPermission()) === "granted";
+    if (isPermitted && get(reminderFailureAtom) === "permissionDenied") {
+      set(reminderFailureAtom, null);
+    }
+
     const reminderTime = get(activeReminderTimeAtom);
     if (reminderTime === null) {
       await reminderScheduler.cancel();
-    } else if ((await reminderScheduler.getPermission()) === "denied") {
+    } else if (!isPermitted) {
       set(revertReminderAtom, "permissionDenied");
     } else {
       const { t } = createI18n(get(languageAtom));

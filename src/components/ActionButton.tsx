@@ -97,13 +97,17 @@ export function ActionButton({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.pill, justifyContent: "center" },
+  button: {
+    borderRadius: radius.pill,
+    justifyContent: "center",
+    minWidth: touchTarget.childLarge,
+  },
   content: {
     alignItems: "center",
     flexDirection: "row",
     gap: spacing.sm,
     justifyContent: "center",
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: 2,
   },
   label: { flexShrink: 1, textAlign: "center" },

@@ -2,7 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { formatElapsedCaption, joinLabelParts } from "../core/i18n/textFormats";
+import {
+  describeHands,
+  formatElapsedCaption,
+  joinLabelParts,
+} from "../core/i18n/textFormats";
 import { isSameTime } from "../core/time/clockArithmetic";
 import { formatClockTime } from "../core/time/formatClockTime";
 import type { Attempt } from "../models/Attempt";
@@ -44,11 +48,11 @@ export function AnswerCard({
   const noAnswerLabel = t(`results.noAnswer.${source}`);
   const label = joinLabelParts([
     t("common.questionNumber", { number: problem.index + 1 }),
-    caption && `${formatClockTime(getShownTime(problem))}, ${caption}`,
-    answer ? t(`results.${grade}`) : noAnswerLabel,
+    caption,
     answer && `${t("results.answered")} ${formatClockTime(answer)}`,
     `${t("results.correct")} ${formatClockTime(correctTime)}`,
     cause && t(`causes.${cause}`),
+    answer ? t(`results.${grade}`) : noAnswerLabel,
   ]);
 
   return (
@@ -56,6 +60,7 @@ export function AnswerCard({
       accessible
       role={onPress ? "button" : "group"}
       aria-label={label}
+      accessibilityHint={describeHands(t, getShownTime(problem))}
       onPress={onPress}
       contentStyle={styles.content}
     >

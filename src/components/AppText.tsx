@@ -4,11 +4,15 @@ import { Platform, Text, type TextProps } from "react-native";
 import { joinHangulWords } from "../core/i18n/textMarkup";
 import type { ColorRole } from "../theme/palettes";
 import { useAppTheme } from "../theme/themes";
-import { typeScale } from "../theme/typography";
+import {
+  getFontScaleLimit,
+  type TextVariant,
+  typeScale,
+} from "../theme/typography";
 
 export interface AppTextProps extends TextProps {
   /** "default" inherits the size of the enclosing text. */
-  variant?: keyof typeof typeScale;
+  variant?: TextVariant;
   color?: ColorRole;
 }
 
@@ -32,6 +36,7 @@ export function AppText({
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={getFontScaleLimit(variant)}
       style={[typeScale[variant], { color: colors[color] }, style]}
       {...textProps}
     >

@@ -3,11 +3,9 @@ import { Animated, type ViewProps } from "react-native";
 
 import { useAnimatedNumber } from "../hooks/useAnimatedNumber";
 
-const FADE_DURATION_MS = 180;
-
 /** Fades and scales its content in on mount. */
 export function FadeIn({ style, ...viewProps }: ViewProps): ReactElement {
-  const opacity = useAnimatedNumber(1, FADE_DURATION_MS, 0);
+  const opacity = useAnimatedNumber(1, { initialValue: 0 });
   const scale = opacity.interpolate({
     inputRange: [0, 1],
     outputRange: [0.96, 1],

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 
 import type { ColorRole } from "../theme/palettes";
@@ -7,7 +7,7 @@ import { useAppTheme } from "../theme/themes";
 
 interface ProgressBarProps {
   /** From 0 to 1. */
-  progress: number | Animated.Value;
+  progress: Animated.Value;
   color?: ColorRole;
   height?: number;
 }
@@ -19,16 +19,27 @@ export function ProgressBar({
   height = 6,
 }: ProgressBarProps): ReactElement {
   const { colors } = useAppTheme();
+  const [width, setWidth] = useState(0);
+  // Translation, unlike scaling, keeps the end of the bar round.
+  const translateX = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [-width, 0],
+  });
 
   return (
     <View
       aria-hidden
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={[styles.track, { backgroundColor: colors.outlineVariant, height }]}
     >
       <Animated.View
         style={[
           styles.bar,
-          { backgroundColor: colors[color], transform: [{ scaleX: progress }] },
+          {
+            backgroundColor: colors[color],
+            transform: [{ translateX }],
+            width,
+          },
         ]}
       />
     </View>
@@ -37,5 +48,5 @@ export function ProgressBar({
 
 const styles = StyleSheet.create({
   track: { borderRadius: radius.pill, overflow: "hidden" },
-  bar: { borderRadius: radius.pill, flex: 1, transformOrigin: "left" },
+  bar: { borderRadius: radius.pill, height: "100%", position: "absolute" },
 });

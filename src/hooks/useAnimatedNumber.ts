@@ -4,14 +4,23 @@ import { Animated, Easing } from "react-native";
 
 import { isReducedMotionAtom } from "../atoms/interfaceAtoms";
 
+const DEFAULT_DURATION_MS = 180;
+
+interface AnimationOptions {
+  initialValue?: number;
+  durationMs?: number;
+}
+
 /**
  * Returns a value that animates from `initialValue` to each `targetValue`. With
  * reduced motion it changes without animation.
  */
 export function useAnimatedNumber(
   targetValue: number,
-  durationMs: number,
-  initialValue: number = targetValue,
+  {
+    initialValue = targetValue,
+    durationMs = DEFAULT_DURATION_MS,
+  }: AnimationOptions = {},
 ): Animated.Value {
   const isReducedMotion = useAtomValue(isReducedMotionAtom);
   const [value] = useState(

@@ -1,25 +1,29 @@
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  useTheme,
-} from "react-native-paper";
+import { type MD3Theme, useTheme } from "react-native-paper";
 
 import { darkPalette, lightPalette, type Palette } from "./palettes";
 import { typeScale } from "./typography";
 
 export type AppTheme = MD3Theme & { colors: Palette };
 
-export const lightTheme: AppTheme = {
-  ...MD3LightTheme,
-  colors: lightPalette,
+// Not derived from MD3LightTheme: importing it would bundle all of Paper.
+const BASE_THEME = {
+  version: 3,
+  isV3: true,
+  roundness: 4,
+  animation: { scale: 1 },
   fonts: typeScale,
+} as const;
+
+export const lightTheme: AppTheme = {
+  ...BASE_THEME,
+  dark: false,
+  colors: lightPalette,
 };
 
 export const darkTheme: AppTheme = {
-  ...MD3DarkTheme,
+  ...BASE_THEME,
+  dark: true,
   colors: darkPalette,
-  fonts: typeScale,
 };
 
 export function useAppTheme(): AppTheme {

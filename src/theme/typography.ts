@@ -44,3 +44,17 @@ export const typeScale = {
   bodyMedium: createTypeStyle("regular", 14, 20),
   bodySmall: createTypeStyle("regular", 12, 16),
 };
+
+export type TextVariant = keyof typeof typeScale;
+
+/** Text that is already large follows the system font scale less far. */
+export function getFontScaleLimit(variant: TextVariant): number | undefined {
+  if (variant === "default") {
+    // Inherited from the enclosing text.
+    return undefined;
+  }
+  if (variant.startsWith("display") || variant.startsWith("headline")) {
+    return COMPACT_FONT_SCALE_LIMIT;
+  }
+  return variant.startsWith("title") ? 1.7 : 2;
+}

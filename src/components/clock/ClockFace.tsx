@@ -111,7 +111,7 @@ export function ClockFace({
         fill="none"
         stroke={colors.surface}
         strokeLinejoin="round"
-        strokeWidth={0.026 * faceRadius}
+        strokeWidth={0.02 * faceRadius}
       />
       <Path d={paths.numeralsAndPivot} fill={colors.onSurface} />
     </Svg>

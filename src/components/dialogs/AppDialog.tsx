@@ -10,11 +10,10 @@ import {
 
 import { isDialogOpenAtom } from "../../atoms/interfaceAtoms";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useIsLandscape } from "../../hooks/useIsLandscape";
+import { useIsLandscape } from "../../hooks/useWindowLayout";
 import { layoutStyles } from "../../theme/layoutStyles";
 import { radius, spacing } from "../../theme/spacing";
 import { useAppTheme } from "../../theme/themes";
-import { COMPACT_FONT_SCALE_LIMIT } from "../../theme/typography";
 import { ActionButton, type ActionButtonProps } from "../ActionButton";
 import { AppText } from "../AppText";
 import { DoubleTapGuard } from "../DoubleTapGuard";
@@ -73,11 +72,7 @@ export function AppDialog({
         >
           <ScrollView>
             <View style={styles.text}>
-              <AppText
-                role="heading"
-                variant="headlineSmall"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-              >
+              <AppText role="heading" variant="headlineSmall">
                 {title}
               </AppText>
               {message !== undefined && (

@@ -4,12 +4,17 @@ import { TouchableRipple } from "react-native-paper";
 
 import { joinLabelParts } from "../../core/i18n/textFormats";
 import { layoutStyles } from "../../theme/layoutStyles";
+import type { ColorRole } from "../../theme/palettes";
 import { spacing, touchTarget } from "../../theme/spacing";
 import { AppIcon, type IconName } from "../AppIcon";
+import { Badge, type BadgeProps } from "../Badge";
 import { RowText, type RowTextProps } from "./RowText";
 
 export interface ListRowProps extends RowTextProps, AccessibilityProps {
   icon?: IconName;
+  iconColor?: ColorRole;
+  /** Replaces `trailing`. */
+  badge?: BadgeProps;
   /** Defaults to a chevron. */
   trailing?: ReactNode;
   isDisabled?: boolean;
@@ -21,6 +26,8 @@ export function ListRow({
   description,
   color,
   icon,
+  iconColor = color,
+  badge,
   trailing = <AppIcon name="chevron-right" color="onSurfaceVariant" />,
   isDisabled,
   onPress,
@@ -29,15 +36,15 @@ export function ListRow({
   return (
     <TouchableRipple
       role="button"
-      aria-label={joinLabelParts([title, description])}
+      aria-label={joinLabelParts([title, description, badge?.label])}
       disabled={isDisabled}
       onPress={() => onPress()}
       {...accessibilityProps}
     >
       <View style={[layoutStyles.row, styles.row]}>
-        {icon && <AppIcon name={icon} color={color} />}
+        {icon && <AppIcon name={icon} color={iconColor} />}
         <RowText title={title} description={description} color={color} />
-        {trailing}
+        {badge ? <Badge {...badge} /> : trailing}
       </View>
     </TouchableRipple>
   );

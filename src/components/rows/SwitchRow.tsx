@@ -9,7 +9,6 @@ import { ListRow, type ListRowProps } from "./ListRow";
 const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 3;
-const TOGGLE_DURATION_MS = 150;
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
@@ -26,10 +25,7 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps): ReactElement {
   const { colors } = useAppTheme();
-  const translateX = useAnimatedNumber(
-    value ? THUMB_TRAVEL : 0,
-    TOGGLE_DURATION_MS,
-  );
+  const translateX = useAnimatedNumber(value ? THUMB_TRAVEL : 0);
   const trackColor = value ? colors.primary : colors.outline;
   const thumbColor = value ? colors.onPrimary : colors.surface;
 

@@ -1,19 +1,19 @@
 import { useIsFocused, useRoute } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { Divider } from "react-native-paper";
 
 import { useServices } from "../../hooks/useServices";
 import { layoutStyles } from "../../theme/layoutStyles";
-import type { ActionButtonProps } from "../ActionButton";
 import { DoubleTapGuard } from "../DoubleTapGuard";
 import { ScreenBackground } from "./ScreenBackground";
-import { ScreenFooter } from "./ScreenFooter";
+import { type FooterActions, ScreenFooter } from "./ScreenFooter";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { SnackbarHost } from "./SnackbarHost";
 
 interface AdultScreenProps extends ScreenHeaderProps {
   /** Pinned at the bottom. The first is the screen's filled button. */
-  actions?: ActionButtonProps[];
+  actions?: FooterActions;
   children: ReactNode;
 }
 
@@ -37,6 +37,7 @@ export function AdultScreen({
       </View>
       {actions && (
         <DoubleTapGuard isCovered={!isFocused}>
+          <Divider bold />
           <ScreenFooter actions={actions} />
         </DoubleTapGuard>
       )}

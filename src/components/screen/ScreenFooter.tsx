@@ -1,48 +1,61 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useIsLandscape } from "../../hooks/useIsLandscape";
+import { useIsLandscape } from "../../hooks/useWindowLayout";
 import { layoutStyles } from "../../theme/layoutStyles";
 import { spacing } from "../../theme/spacing";
 import { ActionButton, type ActionButtonProps } from "../ActionButton";
 
+export type FooterActions = [
+  primary: ActionButtonProps,
+  ...secondary: ActionButtonProps[],
+];
+
 interface ScreenFooterProps {
-  actions: ActionButtonProps[];
+  actions: FooterActions;
 }
 
 /** In portrait the primary action has its own row; in landscape all share one. */
-export function ScreenFooter({ actions }: ScreenFooterProps): ReactElement {
+export function ScreenFooter({
+  actions: [primaryAction, ...secondaryActions],
+}: ScreenFooterProps): ReactElement {
   const isLandscape = useIsLandscape();
-  const primaryProps: Partial<ActionButtonProps> = isLandscape
-    ? { mode: "filled" }
-    : { mode: "filled", size: "medium", style: styles.fullWidthButton };
 
   return (
     <View
       style={[
         layoutStyles.centeredColumn,
-        layoutStyles.wrappingRow,
         styles.footer,
+        isLandscape && styles.row,
       ]}
     >
-      {actions.map((action, index) => (
-        <ActionButton
-          key={index}
-          style={styles.button}
-          {...(index === 0 && primaryProps)}
-          {...action}
-        />
-      ))}
+      <ActionButton
+        mode="filled"
+        size={isLandscape ? "small" : "medium"}
+        style={isLandscape && styles.flexible}
+        {...primaryAction}
+      />
+      {secondaryActions.length > 0 && (
+        <View style={[styles.row, isLandscape && styles.flexible]}>
+          {secondaryActions.map((action) => (
+            <ActionButton
+              key={action.label}
+              style={styles.flexible}
+              {...action}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   footer: {
-    paddingBottom: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
+    paddingVertical: spacing.md,
   },
-  button: { flexGrow: 1, maxWidth: "100%" },
-  fullWidthButton: { width: "100%" },
+  row: { flexDirection: "row", gap: spacing.sm },
+  flexible: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,7 +6,6 @@ import { StyleSheet, View } from "react-native";
 import { useExclusiveAction } from "../../hooks/useExclusiveAction";
 import { layoutStyles } from "../../theme/layoutStyles";
 import { spacing } from "../../theme/spacing";
-import { COMPACT_FONT_SCALE_LIMIT } from "../../theme/typography";
 import { AppText } from "../AppText";
 import { HeaderIconButton } from "./HeaderIconButton";
 
@@ -35,12 +34,7 @@ export function ScreenHeader({
           onPress={handleBackPress}
         />
       )}
-      <AppText
-        role="heading"
-        variant="headlineSmall"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={layoutStyles.fill}
-      >
+      <AppText role="heading" variant="headlineSmall" style={layoutStyles.fill}>
         {title}
       </AppText>
       {trailing}

@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import {
+  AccessibilityInfo,
   Pressable,
   type StyleProp,
   StyleSheet,
@@ -48,15 +49,25 @@ export function StepButton({
   onStep,
 }: StepButtonProps): ReactElement {
   const { colors } = useAppTheme();
-  const pressProps = useRepeatingPress(() => onStep(delta), isDisabled);
+  const shouldAnnounceRef = useRef(false);
+  const pressProps = useRepeatingPress(() => {
+    shouldAnnounceRef.current = true;
+    onStep(delta);
+  }, isDisabled);
   const { background, foreground, iconSize } = TONES[tone];
+
+  useEffect(() => {
+    if (shouldAnnounceRef.current) {
+      shouldAnnounceRef.current = false;
+      AccessibilityInfo.announceForAccessibility(valueText);
+    }
+  }, [valueText]);
 
   return (
     <Pressable
       {...pressProps}
       role="button"
       aria-label={label}
-      accessibilityValue={{ text: valueText }}
       disabled={isDisabled}
       style={({ pressed }) => [
         styles.button,

@@ -53,6 +53,7 @@ export function formatExplanation(
     duration: formatDuration(t, problem.elapsedMinutes ?? 0, "long"),
     correct: formatSentenceTime(t, getCorrectTime(problem)),
     hour: problem.answerHour,
+    minute: problem.answerMinute,
     minutes: formatDuration(t, problem.answerMinute, "long"),
     given: formatSentenceTime(t, answer),
     givenHour: answer.hour,

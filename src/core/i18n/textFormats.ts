@@ -79,7 +79,10 @@ export function describeHands(t: TFunction, time: ClockTime): string {
   });
 }
 
-/** Joins the non-empty `parts` into one accessibility label. */
+/**
+ * Joins the non-empty `parts` into one accessibility label. For voice control,
+ * a button's label must contain its visible text in the visible order.
+ */
 export function joinLabelParts(
   parts: (string | false | null | undefined)[],
 ): string {

@@ -16,6 +16,7 @@ import {
   joinLabelParts,
 } from "../../../core/i18n/textFormats";
 import type { CauseCounts } from "../../../core/statistics/causeRanking";
+import { useAnimatedNumber } from "../../../hooks/useAnimatedNumber";
 import { isTargetCause, type TargetCause } from "../../../models/MistakeCause";
 import { getShownTime } from "../../../models/Problem";
 import { layoutStyles } from "../../../theme/layoutStyles";
@@ -35,20 +36,23 @@ export function CauseCard({
 }: CauseCardProps): ReactElement {
   const { t } = useTranslation();
   const { cause, recentCount, allTimeCount } = counts;
+  const progress = useAnimatedNumber(recentCount / Math.max(maxRecentCount, 1));
   const isTarget = isTargetCause(cause);
   const title = t(`causes.${cause}`);
   const allTimeLabel = t("mistakes.allTimeCount", { total: allTimeCount });
-  const label = joinLabelParts([
-    title,
-    t("mistakes.recentCount", { total: recentCount }),
-    allTimeLabel,
-  ]);
+  const example = formatCauseExample(t, cause);
 
   return (
     <Card
       accessible
       role={isTarget ? "button" : "group"}
-      aria-label={label}
+      aria-label={joinLabelParts([
+        title,
+        String(recentCount),
+        example,
+        allTimeLabel,
+      ])}
+      accessibilityHint={t("mistakes.recentCount", { total: recentCount })}
       onPress={isTarget ? () => onSelect(cause) : undefined}
       contentStyle={styles.content}
     >
@@ -69,14 +73,14 @@ export function CauseCard({
           <AppText variant="titleLarge">{recentCount}</AppText>
         </View>
         <View style={styles.captionLine}>
-          <AppText color="onSurfaceVariant">
-            {formatCauseExample(t, cause)}
+          <AppText color="onSurfaceVariant" style={styles.example}>
+            {example}
           </AppText>
           <AppText variant="bodySmall" color="onSurfaceVariant">
             {allTimeLabel}
           </AppText>
         </View>
-        <ProgressBar progress={recentCount / Math.max(maxRecentCount, 1)} />
+        <ProgressBar progress={progress} />
       </View>
       <View style={styles.chevron}>
         {isTarget && <AppIcon name="chevron-right" color="onSurfaceVariant" />}
@@ -102,5 +106,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     marginBottom: spacing.sm,
   },
+  example: { maxWidth: "100%" },
   chevron: { width: spacing.xl },
 });

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppIcon, type IconName } from "../../../components/AppIcon";
-import { Badge } from "../../../components/Badge";
+import type { IconName } from "../../../components/AppIcon";
 import { ListRow } from "../../../components/rows/ListRow";
 import { RowGroup } from "../../../components/rows/RowGroup";
 import { Section } from "../../../components/Section";
@@ -63,15 +62,13 @@ export function LevelProgressList({
               {...STATUS_ICONS[status]}
               title={formatLevel(t, level)}
               description={t(`mistakes.levelStatus.${status}`, score)}
-              trailing={
-                status === "notStarted" ? (
-                  <AppIcon name="chevron-right" color="onSurfaceVariant" />
-                ) : (
-                  <Badge
-                    label={formatAccuracy(score)}
-                    tone={status === "mastered" ? "success" : "neutral"}
-                  />
-                )
+              badge={
+                status === "notStarted"
+                  ? undefined
+                  : {
+                      label: formatAccuracy(score),
+                      tone: status === "mastered" ? "success" : "neutral",
+                    }
               }
               onPress={() => onSelect(level)}
             />

@@ -11,13 +11,12 @@ import {
 import type { MistakePattern } from "../../../core/explanation/recognizePattern";
 import { describeHands, joinLabelParts } from "../../../core/i18n/textFormats";
 import { formatClockTime } from "../../../core/time/formatClockTime";
-import { useContentWidth } from "../../../hooks/useContentWidth";
+import { useContentWidth } from "../../../hooks/useWindowLayout";
 import type { ClockTime } from "../../../models/ClockTime";
 import { getCorrectTime, type Problem } from "../../../models/Problem";
 import { layoutStyles } from "../../../theme/layoutStyles";
 import type { ColorRole } from "../../../theme/palettes";
 import { spacing } from "../../../theme/spacing";
-import { COMPACT_FONT_SCALE_LIMIT } from "../../../theme/typography";
 
 const MAX_CLOCK_SIZE = 200;
 
@@ -69,11 +68,7 @@ export function ClockComparison({
         <AppText color="onSurfaceVariant" style={styles.label}>
           {label}
         </AppText>
-        <AppText
-          variant="headlineMedium"
-          color={color}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        >
+        <AppText variant="headlineMedium" color={color}>
           {formatClockTime(time)}
         </AppText>
       </Card>

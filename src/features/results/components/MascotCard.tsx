@@ -4,6 +4,7 @@ import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { MascotAvatar } from "../../../components/MascotAvatar";
 import { RowText } from "../../../components/rows/RowText";
+import { useIsNarrow } from "../../../hooks/useWindowLayout";
 import { layoutStyles } from "../../../theme/layoutStyles";
 import type { MascotExpression } from "../../../theme/mascotArtwork";
 
@@ -18,9 +19,11 @@ export function MascotCard({
   message,
   expression,
 }: MascotCardProps): ReactElement {
+  const isNarrow = useIsNarrow();
+
   return (
     <Card tone="highlight" contentStyle={layoutStyles.row}>
-      <MascotAvatar size={68} expression={expression} />
+      {!isNarrow && <MascotAvatar size={72} expression={expression} />}
       <RowText title={title} color="onTertiaryContainer">
         {message !== undefined && (
           <AppText variant="bodyLarge" color="onTertiaryContainer">

@@ -11,7 +11,6 @@ import type { Attempt } from "../../../models/Attempt";
 import type { ProblemSet } from "../../../models/ProblemSet";
 import { layoutStyles } from "../../../theme/layoutStyles";
 import { spacing } from "../../../theme/spacing";
-import { COMPACT_FONT_SCALE_LIMIT } from "../../../theme/typography";
 import { MascotCard } from "./MascotCard";
 
 interface ResultsSummaryProps {
@@ -31,10 +30,7 @@ export function ResultsSummary({
       <View style={[layoutStyles.row, styles.score]}>
         <AccuracyRing score={attempt} />
         <View style={layoutStyles.fill}>
-          <AppText
-            variant="headlineLarge"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-          >
+          <AppText variant="headlineLarge">
             {t("results.score", { correct, total })}
           </AppText>
           <AppText color="onSurfaceVariant">

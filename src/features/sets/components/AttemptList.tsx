@@ -5,8 +5,6 @@ import { useTranslation } from "react-i18next";
 import type { AttemptListEntry } from "../../../atoms/attemptQueries";
 import { deviceLocaleAtom } from "../../../atoms/settingsAtoms";
 import { ActionButton } from "../../../components/ActionButton";
-import { AppIcon } from "../../../components/AppIcon";
-import { Badge } from "../../../components/Badge";
 import { ListRow } from "../../../components/rows/ListRow";
 import { RowGroup } from "../../../components/rows/RowGroup";
 import { Section } from "../../../components/Section";
@@ -14,7 +12,6 @@ import {
   formatRelativeDay,
   formatTimeOfDay,
 } from "../../../core/i18n/dateFormats";
-import { joinLabelParts } from "../../../core/i18n/textFormats";
 import { getTimeOfDay } from "../../../core/time/timeOfDay";
 import { createAttemptBadge } from "./statusBadges";
 
@@ -39,23 +36,12 @@ export function AttemptList({
     const day = formatRelativeDay(t, startedAt, new Date());
     const time = formatTimeOfDay(t, getTimeOfDay(startedAt), uses24HourClock);
     const description = `${time} · ${t(`setPreview.sources.${attempt.source}`)}`;
-    const { spokenLabel, ...badge } = createAttemptBadge(t, attempt);
     return (
       <ListRow
         key={attempt.id}
         title={day}
         description={description}
-        aria-label={joinLabelParts([
-          day,
-          description,
-          spokenLabel ?? badge.label,
-        ])}
-        trailing={
-          <>
-            <Badge {...badge} />
-            <AppIcon name="chevron-right" color="onSurfaceVariant" />
-          </>
-        }
+        badge={createAttemptBadge(t, attempt)}
         onPress={() => onSelect(attempt.id)}
       />
     );

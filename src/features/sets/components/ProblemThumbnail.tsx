@@ -13,6 +13,7 @@ import {
 import { formatClockTime } from "../../../core/time/formatClockTime";
 import { getShownTime, type Problem } from "../../../models/Problem";
 import { radius, spacing } from "../../../theme/spacing";
+import { COMPACT_FONT_SCALE_LIMIT } from "../../../theme/typography";
 
 interface ProblemThumbnailProps {
   problem: Problem;
@@ -49,7 +50,12 @@ export function ProblemThumbnail({
         showMinuteNumbers={showMinuteNumbers}
       />
       {caption !== null && (
-        <AppText variant="labelSmall" color="minute" style={styles.caption}>
+        <AppText
+          variant="labelSmall"
+          color="minute"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.caption}
+        >
           {caption}
         </AppText>
       )}

@@ -13,7 +13,7 @@ import {
 } from "../../../core/explanation/examples";
 import { formatLevel } from "../../../core/i18n/textFormats";
 import type { Recommendation } from "../../../core/statistics/recommendPractice";
-import { useContentWidth } from "../../../hooks/useContentWidth";
+import { useContentWidth } from "../../../hooks/useWindowLayout";
 import { getShownTime } from "../../../models/Problem";
 import type { SetOptions } from "../../../models/ProblemSet";
 import { layoutStyles } from "../../../theme/layoutStyles";

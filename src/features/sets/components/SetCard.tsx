@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "../../../components/AppText";
 import { Badge } from "../../../components/Badge";
@@ -12,8 +13,10 @@ import {
   formatTarget,
   joinLabelParts,
 } from "../../../core/i18n/textFormats";
+import { useIsNarrow } from "../../../hooks/useWindowLayout";
 import type { SetSummary } from "../../../models/SetSummary";
 import { layoutStyles } from "../../../theme/layoutStyles";
+import { spacing } from "../../../theme/spacing";
 import { createSetBadge } from "./statusBadges";
 
 interface SetCardProps {
@@ -28,28 +31,20 @@ export function SetCard({
   onPress,
 }: SetCardProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const title = formatLevel(t, summary);
   const date = formatRelativeDay(t, new Date(summary.createdAt), new Date());
   const description = `${date} · ${t("common.questionCount", { count: summary.count })}`;
   const target = summary.targetCause && formatTarget(t, summary.targetCause);
-  const { spokenLabel, ...badge } = createSetBadge(
-    t,
-    summary,
-    hasPendingAttempt,
-  );
+  const badge = createSetBadge(t, summary, hasPendingAttempt);
 
   return (
     <Card
-      aria-label={joinLabelParts([
-        title,
-        description,
-        target,
-        spokenLabel ?? badge.label,
-      ])}
+      aria-label={joinLabelParts([title, description, target, badge.label])}
       onPress={onPress}
-      contentStyle={layoutStyles.row}
+      contentStyle={[layoutStyles.row, styles.content]}
     >
-      <ClockIcon time={summary.firstTime} />
+      {!isNarrow && <ClockIcon time={summary.firstTime} />}
       <RowText title={title} description={description}>
         {target !== null && (
           <AppText variant="labelMedium" color="secondary">
@@ -61,3 +56,7 @@ export function SetCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 10, paddingHorizontal: spacing.md },
+});

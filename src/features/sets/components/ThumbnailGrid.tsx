@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
-import { useContentWidth } from "../../../hooks/useContentWidth";
+import { useContentWidth } from "../../../hooks/useWindowLayout";
 import type { SetWithProblems } from "../../../models/ProblemSet";
 import { layoutStyles } from "../../../theme/layoutStyles";
 import { spacing } from "../../../theme/spacing";

@@ -11,18 +11,9 @@ import type { SetSummary } from "../../../models/SetSummary";
 
 const HIGH_SCORE_RATIO = MASTERY_CORRECT_COUNT / MASTERY_ANSWER_COUNT;
 
-interface StatusBadge extends BadgeProps {
-  /** Replaces `label` for screen readers, which can read "7/10" as a date. */
-  spokenLabel?: string;
-}
-
-function createScoreBadge(
-  t: TFunction,
-  { correct, total }: Score,
-): StatusBadge {
+function createScoreBadge({ correct, total }: Score): BadgeProps {
   return {
     label: `${correct}/${total}`,
-    spokenLabel: t("common.score", { correct, total }),
     tone: correct / total >= HIGH_SCORE_RATIO ? "success" : "neutral",
   };
 }
@@ -31,12 +22,12 @@ export function createSetBadge(
   t: TFunction,
   summary: SetSummary,
   hasPendingAttempt: boolean,
-): StatusBadge {
+): BadgeProps {
   if (hasPendingAttempt) {
     return { label: t("storage.unsaved"), tone: "error" };
   }
   if (summary.latestScore) {
-    return createScoreBadge(t, summary.latestScore);
+    return createScoreBadge(summary.latestScore);
   }
   if (summary.isInProgress) {
     return { label: t("attemptStatus.inProgress") };
@@ -50,11 +41,11 @@ export function createSetBadge(
 export function createAttemptBadge(
   t: TFunction,
   attempt: AttemptListEntry,
-): StatusBadge {
+): BadgeProps {
   if (attempt.isPending) {
     return { label: t("storage.unsaved"), tone: "error" };
   }
   return attempt.status === "finished"
-    ? createScoreBadge(t, attempt)
+    ? createScoreBadge(attempt)
     : { label: t(`attemptStatus.${attempt.status}`) };
 }

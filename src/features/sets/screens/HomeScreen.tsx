@@ -14,6 +14,7 @@ import { recommendPractice } from "../../../core/statistics/recommendPractice";
 import { listSetSummaries } from "../../../core/storage/setRepository";
 import { findRecentPractice } from "../../../core/storage/statisticsRepository";
 import { useStorage } from "../../../hooks/useStorage";
+import { useIsNarrow } from "../../../hooks/useWindowLayout";
 import type { ScreenProps } from "../../../navigation/types";
 import { layoutStyles } from "../../../theme/layoutStyles";
 import { spacing } from "../../../theme/spacing";
@@ -25,6 +26,7 @@ const PAGE_SIZE = 20;
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const storage = useStorage();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const summaries = useMemo(
@@ -58,7 +60,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
         <>
           <ActionButton
             label={t("mistakes.title")}
-            icon="chart-box-outline"
+            icon={isNarrow ? undefined : "chart-box-outline"}
             onPress={() => navigation.navigate("Mistakes")}
           />
           <HeaderIconButton

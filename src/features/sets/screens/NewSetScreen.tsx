@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 
 import { Notice } from "../../../components/Notice";
 import { RowGroup } from "../../../components/rows/RowGroup";
@@ -28,6 +29,7 @@ export function NewSetScreen({ route }: ScreenProps<"NewSet">): ReactElement {
   const { t } = useTranslation();
   const [settings] = useSettings();
   const { generateSet, isGenerating } = useSetGeneration();
+  const scrollViewRef = useRef<ScrollView>(null);
   // Kept unresolved, so that removing a target restores the user's own choices.
   const [selectedOptions, setSelectedOptions] = useState<SetOptions>({
     ...parseLevelId(settings.lastLevelUsed),
@@ -43,6 +45,12 @@ export function NewSetScreen({ route }: ScreenProps<"NewSet">): ReactElement {
     setSelectedOptions((current) => ({ ...current, ...changes }));
   }
 
+  function selectTarget(targetCause: SetOptions["targetCause"]): void {
+    updateOptions({ targetCause });
+    // The type and the unit, which a target can change, are at the top.
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
   return (
     <AdultScreen
       title={t("newSet.title")}
@@ -54,7 +62,7 @@ export function NewSetScreen({ route }: ScreenProps<"NewSet">): ReactElement {
         },
       ]}
     >
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>
         {isTargetCause(options.targetCause) && (
           <Notice
             tone="highlight"
@@ -97,7 +105,7 @@ export function NewSetScreen({ route }: ScreenProps<"NewSet">): ReactElement {
             />
             <TargetRow
               value={options.targetCause}
-              onValueChange={(targetCause) => updateOptions({ targetCause })}
+              onValueChange={selectTarget}
             />
           </RowGroup>
         </Section>

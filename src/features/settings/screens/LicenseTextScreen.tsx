@@ -13,7 +13,9 @@ export function LicenseTextScreen({
     <AdultScreen title={route.params.packageName}>
       <ScreenScrollView>
         <Card>
-          <AppText selectable>{route.params.text}</AppText>
+          <AppText selectable variant="bodySmall">
+            {route.params.text}
+          </AppText>
         </Card>
       </ScreenScrollView>
     </AdultScreen>

@@ -25,7 +25,8 @@ export function LicensesScreen({
         }) => (
           <RowGroup>
             <ListRow
-              title={name}
+              // U+200B allows a line break after the scope.
+              title={name.replace("/", "/\u200B")}
               description={`${version} · ${license}`}
               onPress={() =>
                 navigation.navigate("LicenseText", {

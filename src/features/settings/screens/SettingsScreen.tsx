@@ -29,7 +29,6 @@ export function SettingsScreen({
     <AdultScreen title={t("settings.title")}>
       <ScreenScrollView>
         <Section title={t("settings.practice")}>
-          <ReminderFailureNotice />
           <RowGroup>
             <ReminderSwitchRow />
             <ReminderTimeRow
@@ -46,6 +45,7 @@ export function SettingsScreen({
               }
             />
           </RowGroup>
+          <ReminderFailureNotice />
         </Section>
         <Section title={t("settings.display")}>
           <RowGroup>

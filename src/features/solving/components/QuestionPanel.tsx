@@ -16,7 +16,6 @@ import { getShownTime, type Problem } from "../../../models/Problem";
 import type { ProblemSet } from "../../../models/ProblemSet";
 import { layoutStyles } from "../../../theme/layoutStyles";
 import { spacing } from "../../../theme/spacing";
-import { COMPACT_FONT_SCALE_LIMIT } from "../../../theme/typography";
 
 interface QuestionPanelProps {
   problem: Problem;
@@ -51,7 +50,8 @@ export function QuestionPanel({
         role="heading"
         markup={prompt}
         variant={isCompact ? "titleMedium" : "headlineMedium"}
-        maxFontSizeMultiplier={isCompact ? 1 : COMPACT_FONT_SCALE_LIMIT}
+        // Any further line would take its height from the clock.
+        allowFontScaling={false}
         style={[
           layoutStyles.centeredText,
           isCompact ? styles.compactPrompt : styles.prompt,

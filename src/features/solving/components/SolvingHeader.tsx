@@ -12,7 +12,6 @@ import { useAppTheme } from "../../../theme/themes";
 import { COMPACT_FONT_SCALE_LIMIT } from "../../../theme/typography";
 import { useHoldGesture } from "../hooks/useHoldGesture";
 
-const PROGRESS_DURATION_MS = 250;
 const BAR_HEIGHT = 10;
 
 interface SolvingHeaderProps {
@@ -31,10 +30,7 @@ export function SolvingHeader({
 }: SolvingHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const questionProgress = useAnimatedNumber(
-    questionNumber / questionCount,
-    PROGRESS_DURATION_MS,
-  );
+  const questionProgress = useAnimatedNumber(questionNumber / questionCount);
   const { pressableProps, holdProgress, isHintVisible } =
     useHoldGesture(onExit);
 

@@ -37,6 +37,8 @@ export function useHoldGesture(onComplete: () => void): HoldGesture {
     pressableProps: {
       delayLongPress: HOLD_DURATION_MS,
       onLongPress: () => onComplete(),
+      // A screen reader activates the button without onPressIn and onPressOut.
+      onPress: () => setPhase("released"),
       onPressIn: () => setPhase("pressed"),
       onPressOut: () => setPhase("released"),
     },

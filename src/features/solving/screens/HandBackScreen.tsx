@@ -13,7 +13,7 @@ import { useBackGuard } from "../../../hooks/useBackGuard";
 import { useExclusiveAction } from "../../../hooks/useExclusiveAction";
 import type { ScreenProps } from "../../../navigation/types";
 import { spacing } from "../../../theme/spacing";
-import { COMPACT_FONT_SCALE_LIMIT, fontFaces } from "../../../theme/typography";
+import { fontFaces } from "../../../theme/typography";
 
 /** "Show results" replaces "Done", and a child's double tap is slow. */
 const BUTTON_ENABLE_DELAY_MS = 1000;
@@ -30,9 +30,10 @@ export function HandBackScreen({
   const { t } = useTranslation();
   const { height } = useSafeAreaFrame();
   const [isButtonEnabled, setIsButtonEnabled] = useState(false);
-  const translateY = useAnimatedNumber(1, JUMP_DURATION_MS, 0).interpolate(
-    JUMP_KEYFRAMES,
-  );
+  const translateY = useAnimatedNumber(1, {
+    initialValue: 0,
+    durationMs: JUMP_DURATION_MS,
+  }).interpolate(JUMP_KEYFRAMES);
   const showResults = useExclusiveAction(() =>
     navigation.replace("Results", route.params),
   );
@@ -53,19 +54,10 @@ export function HandBackScreen({
         <Animated.View style={{ transform: [{ translateY }] }}>
           <MascotAvatar size={0.3 * height} expression="happy" />
         </Animated.View>
-        <AppText
-          role="heading"
-          variant="displaySmall"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-          style={styles.title}
-        >
+        <AppText role="heading" variant="displaySmall" style={styles.title}>
           {t("handBack.title")}
         </AppText>
-        <AppText
-          variant="headlineSmall"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-          style={styles.body}
-        >
+        <AppText variant="headlineSmall" style={styles.body}>
           {t("handBack.body")}
         </AppText>
       </View>

@@ -16,9 +16,9 @@ import {
 import { createRecordContext } from "../../../core/platform/createRecordContext";
 import { useBackGuard } from "../../../hooks/useBackGuard";
 import { useExclusiveAction } from "../../../hooks/useExclusiveAction";
-import { useIsLandscape } from "../../../hooks/useIsLandscape";
 import { useRequiredSet } from "../../../hooks/useRequiredRecords";
 import { useStorage } from "../../../hooks/useStorage";
+import { useIsLandscape } from "../../../hooks/useWindowLayout";
 import type { ClockTime } from "../../../models/ClockTime";
 import type { SetWithProblems } from "../../../models/ProblemSet";
 import type { ScreenProps } from "../../../navigation/types";

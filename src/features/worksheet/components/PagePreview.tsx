@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { PAGE_SIZE } from "../../../core/worksheet/pageGeometry";
-import { useContentWidth } from "../../../hooks/useContentWidth";
+import { useContentWidth } from "../../../hooks/useWindowLayout";
 import { spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/themes";
 import { type WorksheetContent, WorksheetPage } from "./page/WorksheetPage";
