@@ -48,7 +48,12 @@ export async function setSimulation(
 }
 
 async function waitForStartup(page: Page): Promise<void> {
-  await page.getByRole("main").getByRole("heading").first().waitFor();
+  // A trial click waits until the app accepts touches.
+  await page
+    .getByRole("main")
+    .getByRole("heading")
+    .first()
+    .click({ trial: true });
 }
 
 /** Reloads the open preview with the given records and simulated conditions. */

@@ -4,6 +4,7 @@ import { build, type InlineConfig, preview } from "vite";
 
 interface PreviewServer {
   baseURL: string;
+  outputDirectory: string;
   closeServer(): Promise<void>;
 }
 
@@ -11,12 +12,13 @@ interface PreviewServer {
 export async function serveProductionBuild(
   rootDirectory: string,
 ): Promise<PreviewServer> {
+  const outputDirectory = path.resolve("build/web", rootDirectory);
   const config: InlineConfig = {
     configFile: "dev/vite.config.mts",
     root: rootDirectory,
     logLevel: "error",
     build: {
-      outDir: path.resolve("build/web", rootDirectory),
+      outDir: outputDirectory,
       emptyOutDir: true,
     },
     preview: { port: 0 },
@@ -27,5 +29,5 @@ export async function serveProductionBuild(
   if (!baseURL) {
     throw new Error(`Vite reported no local URL for root "${rootDirectory}"`);
   }
-  return { baseURL, closeServer: () => server.close() };
+  return { baseURL, outputDirectory, closeServer: () => server.close() };
 }

@@ -7,6 +7,8 @@ import { CHROMIUM_LAUNCH_OPTIONS } from "../browser/chromium";
 import { emulateFontScale } from "../browser/emulateFontScale";
 import { runScenario, SCENARIOS } from "../browser/scenarios";
 import { serveProductionBuild } from "../browser/serveProductionBuild";
+import { captureWorksheets } from "./captureWorksheets";
+import { listTextFaults } from "./listTextFaults";
 
 const OUTPUT_DIRECTORY = "build/screenshots";
 const COLOR_SCHEMES = ["light", "dark"] as const;
@@ -16,7 +18,7 @@ const DEVICES = [
   { name: "phone", width: 390, height: 844, fontScale: 1 },
   { name: "landscape", width: 844, height: 390, fontScale: 1 },
   { name: "tablet", width: 820, height: 1180, fontScale: 1 },
-  { name: "largefont", width: 360, height: 740, fontScale: 2 },
+  { name: "largefont", width: 320, height: 568, fontScale: 2 },
 ];
 
 interface Variant {
@@ -46,6 +48,10 @@ async function captureVariant(
       await emulateFontScale(page, device.fontScale);
       await page.screenshot({ path });
       console.log(path);
+      for (const fault of await listTextFaults(page)) {
+        console.error(`${path}: ${fault}`);
+        process.exitCode = 1;
+      }
     }
   }
   await page.close();
@@ -55,6 +61,7 @@ async function captureScreenshots(): Promise<void> {
   const { values } = parseArgs({
     options: { filter: { type: "string", default: "" } },
   });
+  const pathPattern = new RegExp(values.filter);
   const { baseURL, closeServer } = await serveProductionBuild("dev");
   const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
 
@@ -64,10 +71,15 @@ async function captureScreenshots(): Promise<void> {
     );
     await Promise.all(
       variants.map((variant) =>
-        captureVariant(browser, baseURL, variant, new RegExp(values.filter)),
+        captureVariant(browser, baseURL, variant, pathPattern),
       ),
     );
   }
+  await Promise.all(
+    LANGUAGES.map((language) =>
+      captureWorksheets(browser, baseURL, language, pathPattern),
+    ),
+  );
   await browser.close();
   await closeServer();
 }
