@@ -5,9 +5,9 @@ import { useRef } from "react";
  * Wraps `runAction` so that a double tap runs it once: a call is ignored while
  * an earlier call is running, and after the screen has lost focus.
  */
-export function useExclusiveAction<Parameters extends unknown[]>(
-  runAction: (...parameters: Parameters) => void | Promise<void>,
-): (...parameters: Parameters) => Promise<void> {
+export function useExclusiveAction<ActionParameters extends unknown[]>(
+  runAction: (...parameters: ActionParameters) => void | Promise<void>,
+): (...parameters: ActionParameters) => Promise<void> {
   const navigation = useNavigation();
   const isRunningRef = useRef(false);
 

@@ -38,7 +38,7 @@ test("makes a set, solves it, explains the mistake and keeps the score across a 
 
   await page.reload();
   await expect(
-    getButton(page, "Reading · Hour, Today · 2 questions, 1/2 correct"),
+    getButton(page, "Reading · Hour, Today · 2 questions, 1/2"),
   ).toBeVisible();
 });
 

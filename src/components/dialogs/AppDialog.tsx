@@ -10,7 +10,7 @@ import {
 
 import { isDialogOpenAtom } from "../../atoms/interfaceAtoms";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useIsLandscape } from "../../hooks/useWindowLayout";
+import { useContentWidth, useIsLandscape } from "../../hooks/useWindowLayout";
 import { layoutStyles } from "../../theme/layoutStyles";
 import { radius, spacing } from "../../theme/spacing";
 import { useAppTheme } from "../../theme/themes";
@@ -44,6 +44,8 @@ export function AppDialog({
   const { top, bottom } = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height - top - bottom - 2 * spacing.md;
   const maxWidth = useIsLandscape() ? MAX_LANDSCAPE_WIDTH : MAX_PORTRAIT_WIDTH;
+  // On iOS, Paper applies `width` but not `maxWidth` to the outer shadow layer.
+  const width = Math.min(useContentWidth() + spacing.sm, maxWidth);
   useAnnouncement(title);
 
   useEffect(() => {
@@ -61,7 +63,7 @@ export function AppDialog({
         style={styles.overlay}
         contentContainerStyle={[
           styles.surface,
-          { backgroundColor: colors.elevation.level3, maxWidth },
+          { backgroundColor: colors.elevation.level3, width },
         ]}
       >
         <DoubleTapGuard
@@ -70,7 +72,7 @@ export function AppDialog({
           aria-label={title}
           style={[styles.dialog, { maxHeight }]}
         >
-          <ScrollView>
+          <ScrollView style={styles.scrollView}>
             <View style={styles.text}>
               <AppText role="heading" variant="headlineSmall">
                 {title}
@@ -107,9 +109,10 @@ export function AppDialog({
 }
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: "center", padding: spacing.md },
-  surface: { borderRadius: radius.dialog, width: "100%" },
+  overlay: { alignItems: "center" },
+  surface: { borderRadius: radius.dialog },
   dialog: { paddingTop: spacing.lg },
+  scrollView: { flexGrow: 0 },
   text: {
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,

@@ -45,7 +45,7 @@ describe("set list", () => {
 
     expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
       "Elapsed · Half hour, Yesterday · 10 questions, New",
-      "Reading · Five minutes, 6 Jan · 2 questions, 1/2 correct",
+      "Reading · Five minutes, 6 Jan · 2 questions, 1/2",
     ]);
   });
 

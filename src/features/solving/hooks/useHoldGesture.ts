@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Animated, Easing, type PressableProps } from "react-native";
 
 const HOLD_DURATION_MS = 1500;
@@ -16,6 +16,7 @@ interface HoldGesture {
 export function useHoldGesture(onComplete: () => void): HoldGesture {
   const [phase, setPhase] = useState<"idle" | "pressed" | "released">("idle");
   const [holdProgress] = useState(() => new Animated.Value(0));
+  const completeHold = useEffectEvent(onComplete);
 
   useEffect(() => {
     if (phase === "pressed") {
@@ -25,7 +26,12 @@ export function useHoldGesture(onComplete: () => void): HoldGesture {
         easing: Easing.linear,
         useNativeDriver: true,
       }).start();
-      return () => holdProgress.setValue(0);
+      // Unlike onLongPress, the timer survives a finger that moves more than 10 dp.
+      const timerId = setTimeout(() => completeHold(), HOLD_DURATION_MS);
+      return () => {
+        clearTimeout(timerId);
+        holdProgress.setValue(0);
+      };
     }
     if (phase === "released") {
       const timerId = setTimeout(() => setPhase("idle"), HINT_DURATION_MS);
@@ -35,8 +41,6 @@ export function useHoldGesture(onComplete: () => void): HoldGesture {
 
   return {
     pressableProps: {
-      delayLongPress: HOLD_DURATION_MS,
-      onLongPress: () => onComplete(),
       // A screen reader activates the button without onPressIn and onPressOut.
       onPress: () => setPhase("released"),
       onPressIn: () => setPhase("pressed"),
