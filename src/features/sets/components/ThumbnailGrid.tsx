@@ -7,6 +7,8 @@ import { layoutStyles } from "../../../theme/layoutStyles";
 import { spacing } from "../../../theme/spacing";
 import { ProblemThumbnail } from "./ProblemThumbnail";
 
+/** Fills a phone's viewport; the other rows render in a later batch. */
+const INITIAL_ROW_COUNT = 5;
 const MIN_COLUMN_COUNT = 3;
 const PREFERRED_COLUMN_WIDTH = 120;
 
@@ -35,6 +37,7 @@ export function ThumbnailGrid({
       key={columnCount}
       data={problemSet.problems}
       numColumns={columnCount}
+      initialNumToRender={INITIAL_ROW_COUNT}
       columnWrapperStyle={styles.row}
       contentContainerStyle={layoutStyles.scrollContent}
       ListHeaderComponent={header}

@@ -1,4 +1,4 @@
-import { type ReactElement, useContext } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -7,12 +7,7 @@ import { formatElapsedCaption } from "../../../../core/i18n/textFormats";
 import type { ProblemCell } from "../../../../core/worksheet/layOutProblemGrid";
 import { getShownTime, type Problem } from "../../../../models/Problem";
 import { printPalette } from "../../../../theme/palettes";
-import {
-  BlankLine,
-  PageBox,
-  PageScaleContext,
-  PageText,
-} from "./pagePrimitives";
+import { BlankLine, PageBox, PageText } from "./pagePrimitives";
 
 const MAX_BLANK_WIDTH = 30;
 
@@ -28,7 +23,6 @@ export function PageProblem({
   showMinuteNumbers,
 }: PageProblemProps): ReactElement {
   const { t } = useTranslation();
-  const scale = useContext(PageScaleContext);
   const caption = formatElapsedCaption(t, problem);
   const blankWidth = Math.min(0.34 * cell.answer.width, MAX_BLANK_WIDTH);
 
@@ -37,7 +31,7 @@ export function PageProblem({
       <PageBox box={cell.clock}>
         <ClockFace
           time={getShownTime(problem)}
-          size={cell.clock.width * scale}
+          size="100%"
           palette={printPalette}
           showMinuteNumbers={showMinuteNumbers}
         />

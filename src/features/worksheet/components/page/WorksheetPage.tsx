@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { layOutProblemGrid } from "../../../../core/worksheet/layOutProblemGrid";
@@ -20,8 +20,7 @@ interface WorksheetPageProps extends WorksheetContent {
   width: number;
 }
 
-/** An A4 page that is independent of the theme, font scale and pixel ratio. */
-export function WorksheetPage({
+function WorksheetPageView({
   problemSet,
   includeAnswerKey,
   width,
@@ -57,3 +56,9 @@ export function WorksheetPage({
     </PageScaleContext>
   );
 }
+
+/**
+ * An A4 page that is independent of the theme, font scale and pixel ratio.
+ * Memoised, because an export changes its screen's state several times.
+ */
+export const WorksheetPage = memo(WorksheetPageView);
