@@ -14,7 +14,7 @@ export async function serveProductionBuild(
 ): Promise<PreviewServer> {
   const outputDirectory = path.resolve("build/web", rootDirectory);
   const config: InlineConfig = {
-    configFile: "dev/vite.config.mts",
+    configFile: "dev/vite.config.mjs",
     root: rootDirectory,
     logLevel: "error",
     build: {
