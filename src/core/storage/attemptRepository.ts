@@ -1,6 +1,7 @@
 import type { Attempt, AttemptWithResponses } from "../../models/Attempt";
 import type { Response } from "../../models/Response";
 import type { SqlDatabase } from "../platform/types";
+import { truncateTables } from "./truncateTables";
 import type { SqlRow } from "./types";
 
 const ATTEMPT_COLUMNS = `
@@ -37,13 +38,15 @@ export function upsertAttempt(
   for (const response of attempt.responses) {
     database.executeSql(
       `INSERT INTO responses
-         (id, attempt_id, problem_id, given_hour, given_minute, is_correct, cause)
-       VALUES (?, ?, ?, ?, ?, ?, ?)
+         (id, attempt_id, problem_id, attempt_started_at, given_hour,
+          given_minute, is_correct, cause)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?)
        ON CONFLICT (problem_id, attempt_id) DO NOTHING`,
       [
         response.id,
         response.attemptId,
         response.problemId,
+        attempt.startedAt,
         response.givenHour,
         response.givenMinute,
         Number(response.isCorrect),
@@ -85,7 +88,6 @@ export function listAttempts(database: SqlDatabase, setId: string): Attempt[] {
   );
 }
 
-/** Cascades to the responses. */
 export function deleteAllAttempts(database: SqlDatabase): void {
-  database.executeSql("DELETE FROM attempts");
+  truncateTables(database, ["responses", "attempts"]);
 }

@@ -43,17 +43,20 @@ const CREATE_SCHEMA = [
   ) STRICT`,
   `CREATE INDEX attempts_by_set ON attempts (set_id, status, finished_at)`,
   `CREATE INDEX attempts_by_start
-    ON attempts (started_at, status, correct, total, id)`,
+    ON attempts (started_at, status, correct, total)`,
   `CREATE INDEX finished_attempts ON attempts (finished_at)
     WHERE status = 'finished'`,
   `CREATE INDEX finished_attempts_by_level ON attempts (level_id, finished_at)
     WHERE status = 'finished'`,
 
+  // attempt_started_at repeats the attempt's start, so that one index yields
+  // the cause counts without a join.
   `CREATE TABLE responses (
     sequence INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
     attempt_id TEXT NOT NULL REFERENCES attempts (id) ON DELETE CASCADE,
     problem_id TEXT NOT NULL REFERENCES problems (id) ON DELETE CASCADE,
+    attempt_started_at TEXT NOT NULL,
     given_hour INTEGER NOT NULL CHECK (given_hour BETWEEN 1 AND 12),
     given_minute INTEGER NOT NULL CHECK (given_minute BETWEEN 0 AND 59),
     is_correct INTEGER NOT NULL CHECK (is_correct = (cause IS NULL)),
@@ -63,8 +66,7 @@ const CREATE_SCHEMA = [
     UNIQUE (problem_id, attempt_id)
   ) STRICT`,
   `CREATE INDEX responses_by_attempt ON responses (attempt_id)`,
-  `CREATE INDEX mistakes_by_cause ON responses (cause) WHERE cause IS NOT NULL`,
-  `CREATE INDEX mistakes_by_attempt ON responses (attempt_id, cause)
+  `CREATE INDEX mistakes_by_cause ON responses (cause, attempt_started_at)
     WHERE cause IS NOT NULL`,
 
   `CREATE TABLE settings (

@@ -2,6 +2,7 @@ import type { Problem } from "../../models/Problem";
 import type { ProblemSet, SetWithProblems } from "../../models/ProblemSet";
 import type { SetSummary } from "../../models/SetSummary";
 import type { SqlDatabase } from "../platform/types";
+import { truncateTables } from "./truncateTables";
 import type { SqlRow } from "./types";
 
 const SET_COLUMNS = `
@@ -118,5 +119,10 @@ export function deleteSet(database: SqlDatabase, setId: string): void {
 }
 
 export function deleteAllSets(database: SqlDatabase): void {
-  database.executeSql("DELETE FROM problem_sets");
+  truncateTables(database, [
+    "responses",
+    "attempts",
+    "problems",
+    "problem_sets",
+  ]);
 }

@@ -57,18 +57,9 @@ function countCauses(
   recentDays: DateRange,
 ): CauseCounts[] {
   return database.executeSql<CauseCounts>(
-    `WITH all_time AS (
-       SELECT cause, COUNT(*) AS mistake_count FROM responses
-       WHERE cause IS NOT NULL GROUP BY cause
-     ), recent AS (
-       SELECT cause, COUNT(*) AS mistake_count
-       FROM attempts JOIN responses ON attempt_id = attempts.id
-       WHERE cause IS NOT NULL AND started_at >= ? AND started_at < ?
-       GROUP BY cause
-     )
-     SELECT cause, all_time.mistake_count AS allTimeCount,
-       COALESCE(recent.mistake_count, 0) AS recentCount
-     FROM all_time LEFT JOIN recent USING (cause)`,
+    `SELECT cause, COUNT(*) AS allTimeCount,
+       SUM(attempt_started_at >= ? AND attempt_started_at < ?) AS recentCount
+     FROM responses WHERE cause IS NOT NULL GROUP BY cause`,
     [recentDays.start.toISOString(), recentDays.end.toISOString()],
   );
 }

@@ -53,6 +53,15 @@ it.each([
   expect(() => database.executeSql(statement)).toThrow("constraint failed");
 });
 
+it("keeps the schema when every set is deleted", () => {
+  const statement = "SELECT name, sql FROM sqlite_schema ORDER BY name";
+  const expectedSchema = database.executeSql(statement);
+
+  deleteAllSets(database);
+
+  expect(database.executeSql(statement)).toEqual(expectedSchema);
+});
+
 it.each([
   ["deleteAllAttempts", deleteAllAttempts, ["attempts", "responses"]],
   [
