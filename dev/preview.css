@@ -48,6 +48,10 @@
     justify-content: space-between;
   }
 
+  #panel select {
+    width: 140px;
+  }
+
   #panel :is(button, select) {
     background: #fff9f0;
     border: 1px solid #7c8099;

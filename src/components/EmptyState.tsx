@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
+import { useSafeHeight } from "../hooks/useWindowLayout";
 import { layoutStyles } from "../theme/layoutStyles";
 import { spacing } from "../theme/spacing";
 import { ActionButton, type ActionButtonProps } from "./ActionButton";
@@ -22,7 +22,7 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactElement {
-  const { height } = useSafeAreaFrame();
+  const height = useSafeHeight();
 
   return (
     <View style={styles.container}>

@@ -23,3 +23,9 @@ export function useIsLandscape(): boolean {
 export function useIsNarrow(): boolean {
   return useSafeAreaFrame().width < NARROW_WIDTH_LIMIT;
 }
+
+/** Returns the window's height inside the safe area. */
+export function useSafeHeight(): number {
+  const { top, bottom } = useSafeAreaInsets();
+  return useSafeAreaFrame().height - top - bottom;
+}

@@ -3,14 +3,14 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from "react-native-safe-area-context";
 
 import { isDialogOpenAtom } from "../../atoms/interfaceAtoms";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useContentWidth, useIsLandscape } from "../../hooks/useWindowLayout";
+import {
+  useContentWidth,
+  useIsLandscape,
+  useSafeHeight,
+} from "../../hooks/useWindowLayout";
 import { layoutStyles } from "../../theme/layoutStyles";
 import { radius, spacing } from "../../theme/spacing";
 import { useAppTheme } from "../../theme/themes";
@@ -41,8 +41,7 @@ export function AppDialog({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const setIsDialogOpen = useSetAtom(isDialogOpenAtom);
-  const { top, bottom } = useSafeAreaInsets();
-  const maxHeight = useSafeAreaFrame().height - top - bottom - 2 * spacing.md;
+  const maxHeight = useSafeHeight() - 2 * spacing.md;
   const maxWidth = useIsLandscape() ? MAX_LANDSCAPE_WIDTH : MAX_PORTRAIT_WIDTH;
   // On iOS, Paper applies `width` but not `maxWidth` to the outer shadow layer.
   const width = Math.min(useContentWidth() + spacing.sm, maxWidth);

@@ -62,6 +62,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
             label={t("mistakes.title")}
             icon={isNarrow ? undefined : "chart-box-outline"}
             onPress={() => navigation.navigate("Mistakes")}
+            style={styles.mistakesButton}
           />
           <HeaderIconButton
             icon="cog-outline"
@@ -125,5 +126,6 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
 
 const styles = StyleSheet.create({
   logo: { marginLeft: spacing.md, marginRight: spacing.xs },
+  mistakesButton: { paddingHorizontal: spacing.xs },
   list: { paddingBottom: FAB_CLEARANCE },
 });

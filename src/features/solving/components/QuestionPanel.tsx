@@ -12,6 +12,7 @@ import {
 } from "../../../core/i18n/textFormats";
 import { stripTags } from "../../../core/i18n/textMarkup";
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
+import { useIsNarrow } from "../../../hooks/useWindowLayout";
 import { getShownTime, type Problem } from "../../../models/Problem";
 import type { ProblemSet } from "../../../models/ProblemSet";
 import { layoutStyles } from "../../../theme/layoutStyles";
@@ -30,6 +31,7 @@ export function QuestionPanel({
   isCompact,
 }: QuestionPanelProps): ReactElement {
   const { t } = useTranslation();
+  const compactVariant = useIsNarrow() ? "titleMedium" : "titleLarge";
   const time = getShownTime(problem);
   const clockLabel = describeHands(t, time);
   const progress = t("solving.progress", {
@@ -49,7 +51,7 @@ export function QuestionPanel({
       <MarkupText
         role="heading"
         markup={prompt}
-        variant={isCompact ? "titleMedium" : "headlineMedium"}
+        variant={isCompact ? compactVariant : "headlineMedium"}
         // Any further line would take its height from the clock.
         allowFontScaling={false}
         style={[

@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, StyleSheet, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { AppText } from "../../../components/AppText";
 import { MascotAvatar } from "../../../components/MascotAvatar";
@@ -11,6 +10,7 @@ import { useAnimatedNumber } from "../../../hooks/useAnimatedNumber";
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useBackGuard } from "../../../hooks/useBackGuard";
 import { useExclusiveAction } from "../../../hooks/useExclusiveAction";
+import { useIsLandscape, useSafeHeight } from "../../../hooks/useWindowLayout";
 import type { ScreenProps } from "../../../navigation/types";
 import { spacing } from "../../../theme/spacing";
 import { fontFaces } from "../../../theme/typography";
@@ -28,7 +28,8 @@ export function HandBackScreen({
   route,
 }: ScreenProps<"HandBack">): ReactElement {
   const { t } = useTranslation();
-  const { height } = useSafeAreaFrame();
+  const height = useSafeHeight();
+  const isLandscape = useIsLandscape();
   const [isButtonEnabled, setIsButtonEnabled] = useState(false);
   const translateY = useAnimatedNumber(1, {
     initialValue: 0,
@@ -57,7 +58,10 @@ export function HandBackScreen({
         <AppText role="heading" variant="displaySmall" style={styles.title}>
           {t("handBack.title")}
         </AppText>
-        <AppText variant="headlineSmall" style={styles.body}>
+        <AppText
+          variant="headlineSmall"
+          style={[styles.body, !isLandscape && styles.portraitBody]}
+        >
           {t("handBack.body")}
         </AppText>
       </View>
@@ -84,5 +88,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   title: { marginTop: spacing.lg, textAlign: "center" },
-  body: { ...fontFaces.regular, maxWidth: 230, textAlign: "center" },
+  body: { ...fontFaces.regular, textAlign: "center" },
+  portraitBody: { maxWidth: 230 },
 });

@@ -1,7 +1,6 @@
 import { useSetAtom } from "jotai";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { findInterruptedAttempt } from "../../../atoms/attemptQueries";
 import { saveAttemptAtom } from "../../../atoms/storageAtoms";
@@ -18,7 +17,7 @@ import { useBackGuard } from "../../../hooks/useBackGuard";
 import { useExclusiveAction } from "../../../hooks/useExclusiveAction";
 import { useRequiredSet } from "../../../hooks/useRequiredRecords";
 import { useStorage } from "../../../hooks/useStorage";
-import { useIsLandscape } from "../../../hooks/useWindowLayout";
+import { useIsLandscape, useSafeHeight } from "../../../hooks/useWindowLayout";
 import type { ClockTime } from "../../../models/ClockTime";
 import type { SetWithProblems } from "../../../models/ProblemSet";
 import type { ScreenProps } from "../../../navigation/types";
@@ -27,15 +26,15 @@ import { AnswerPanel } from "../components/AnswerPanel";
 import { QuestionPanel } from "../components/QuestionPanel";
 import { SolvingHeader } from "../components/SolvingHeader";
 
-/** Below this window height, the controls shrink to leave room for the clock. */
-const COMPACT_HEIGHT = 700;
+/** Below this safe height, the controls shrink to leave room for the clock. */
+const COMPACT_HEIGHT = 730;
 
 export function SolvingScreen({
   navigation,
   route,
 }: ScreenProps<"Solving">): ReactElement | null {
   const { setId } = route.params;
-  const isCompact = useSafeAreaFrame().height < COMPACT_HEIGHT;
+  const isCompact = useSafeHeight() < COMPACT_HEIGHT;
   const isLandscape = useIsLandscape();
   const storage = useStorage();
   const problemSet = useRequiredSet(setId);
