@@ -87,6 +87,7 @@ it.each([
     "12:30",
     "the hour went back to 12. The short hand had already reached the 1 at the start.",
   ],
+  ["2:40+139", "2:59", "the hour did not go far enough."],
   ["2:40+90", "3:59", "The count stopped at 3:59"],
   ["2:40+80", "1:20", "1:20 is 1 hour 20 minutes before 2:40."],
   [
