@@ -18,6 +18,8 @@ export function configureConnection(database: SqlDatabase): void {
   database.executeSql("PRAGMA foreign_keys = ON");
   // Overwrites deleted rows with zeros, so cleared records leave the file.
   database.executeSql("PRAGMA secure_delete = ON");
+  // Android has no default directory for SQLite's temporary files.
+  database.executeSql("PRAGMA temp_store = MEMORY");
 }
 
 /**

@@ -9,8 +9,8 @@ import {
   selectRows,
 } from "../../support/testDatabase";
 
-/** Each migration also runs BEGIN, the version update and COMMIT, after three pragmas. */
-const STATEMENT_COUNT = 3 + MIGRATIONS.flat().length + 3 * MIGRATIONS.length;
+/** Each migration also runs BEGIN, the version update and COMMIT, after four pragmas. */
+const STATEMENT_COUNT = 4 + MIGRATIONS.flat().length + 3 * MIGRATIONS.length;
 
 function readSchemaVersion(database) {
   return database.executeSql("PRAGMA user_version")[0].user_version;
@@ -32,6 +32,12 @@ it("leaves the records of a current database unchanged", async () => {
   initializeDatabase(database);
 
   expect(dumpTables(database)).toEqual(expectedTables);
+});
+
+it("keeps temporary storage in memory", async () => {
+  const database = await openTestDatabase();
+
+  expect(database.executeSql("PRAGMA temp_store")).toEqual([{ temp_store: 2 }]);
 });
 
 describe.each([...Array(STATEMENT_COUNT).keys()])(
