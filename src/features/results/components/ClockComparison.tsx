@@ -11,7 +11,7 @@ import {
 import type { MistakePattern } from "../../../core/explanation/recognizePattern";
 import { describeHands, joinLabelParts } from "../../../core/i18n/textFormats";
 import { formatClockTime } from "../../../core/time/formatClockTime";
-import { useContentWidth } from "../../../hooks/useWindowLayout";
+import { useContentWidth, useSafeHeight } from "../../../hooks/useWindowLayout";
 import type { ClockTime } from "../../../models/ClockTime";
 import { getCorrectTime, type Problem } from "../../../models/Problem";
 import { layoutStyles } from "../../../theme/layoutStyles";
@@ -19,6 +19,7 @@ import type { ColorRole } from "../../../theme/palettes";
 import { spacing } from "../../../theme/spacing";
 
 const MAX_CLOCK_SIZE = 200;
+const MAX_CLOCK_HEIGHT_RATIO = 0.33;
 
 interface ClockComparisonProps {
   problem: Problem;
@@ -34,7 +35,11 @@ export function ClockComparison({
 }: ClockComparisonProps): ReactElement {
   const { t } = useTranslation();
   const cardWidth = (useContentWidth() - spacing.sm) / 2;
-  const clockSize = Math.min(cardWidth - spacing.lg, MAX_CLOCK_SIZE);
+  const clockSize = Math.min(
+    cardWidth - spacing.lg,
+    MAX_CLOCK_HEIGHT_RATIO * useSafeHeight(),
+    MAX_CLOCK_SIZE,
+  );
   const correctTime = getCorrectTime(problem);
   const correctLabel = t(
     problem.elapsedMinutes === null
