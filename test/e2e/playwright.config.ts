@@ -17,7 +17,9 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
   },
   webServer: {
-    command: `npm run dev -- --port ${PORT} --strictPort`,
+    // Vite allows one server per mode, and releases that lock on SIGTERM.
+    command: `npm run dev -- --mode test --port ${PORT} --strictPort`,
+    gracefulShutdown: { signal: "SIGTERM", timeout: 5000 },
     url: baseURL,
   },
 });
