@@ -10,7 +10,7 @@ import type { Settings } from "../models/Settings";
 import { dependenciesAtom } from "./serviceAtoms";
 import { storageStateAtom, writeStorageAtom } from "./storageAtoms";
 
-/** Read again after every write. Screens use `useSettings` instead. */
+/** Read again after every write. */
 export const settingsAtom = atom((get) =>
   readSettings(get(storageStateAtom).database),
 );

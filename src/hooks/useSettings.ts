@@ -1,16 +1,11 @@
-import { useSetAtom } from "jotai";
-import { useMemo } from "react";
+import { useAtomValue, useSetAtom } from "jotai";
 
-import { updateSettingsAtom } from "../atoms/settingsAtoms";
-import { readSettings } from "../core/storage/settingsRepository";
+import { settingsAtom, updateSettingsAtom } from "../atoms/settingsAtoms";
 import type { Settings } from "../models/Settings";
-import { useStorage } from "./useStorage";
 
 export function useSettings(): [
   Settings,
   (changes: Partial<Settings>) => void,
 ] {
-  const storage = useStorage();
-  const settings = useMemo(() => readSettings(storage.database), [storage]);
-  return [settings, useSetAtom(updateSettingsAtom)];
+  return [useAtomValue(settingsAtom), useSetAtom(updateSettingsAtom)];
 }
