@@ -11,12 +11,17 @@ import {
   listSolutionSteps,
   type SolutionStep,
 } from "../explanation/listSolutionSteps";
-import { recognizePattern } from "../explanation/recognizePattern";
+import {
+  type MistakePattern,
+  recognizePattern,
+} from "../explanation/recognizePattern";
 import { formatTwoDigits } from "../time/formatClockTime";
 import { formatDuration } from "./textFormats";
 
 /** `summary` and `steps` may contain <hour> and <minute> tags. */
 interface ExplanationText {
+  /** The pattern that selected the wording. */
+  pattern: MistakePattern;
   title: string;
   summary: string;
   steps: string[];
@@ -61,6 +66,7 @@ export function formatExplanation(
     givenMinutes: formatDuration(t, answer.minute, "long"),
   };
   return {
+    pattern,
     title: t(`explanation.patterns.${pattern}.title`, {
       cause: t(`causes.${cause}`),
     }),

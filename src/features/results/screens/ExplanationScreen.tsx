@@ -7,7 +7,6 @@ import { MarkupText } from "../../../components/MarkupText";
 import { AdultScreen } from "../../../components/screen/AdultScreen";
 import { ScreenScrollView } from "../../../components/screen/ScreenScrollView";
 import { Section } from "../../../components/Section";
-import { recognizePattern } from "../../../core/explanation/recognizePattern";
 import { formatExplanation } from "../../../core/i18n/formatExplanation";
 import {
   useRequiredAttempt,
@@ -41,8 +40,7 @@ export function ExplanationScreen({
   const { kind, unit } = problemSet;
   const { cause } = response;
   const answer = getGivenTime(response);
-  const pattern = recognizePattern(problem, answer, cause);
-  const { title, summary, steps, question } = formatExplanation(
+  const { pattern, title, summary, steps, question } = formatExplanation(
     t,
     problem,
     answer,
