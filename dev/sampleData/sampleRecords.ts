@@ -11,7 +11,11 @@ import { insertSet } from "../../src/core/storage/setRepository";
 import type { Attempt, AttemptWithResponses } from "../../src/models/Attempt";
 import type { ClockTime } from "../../src/models/ClockTime";
 import type { ProblemContent } from "../../src/models/Problem";
-import type { SetOptions, SetWithProblems } from "../../src/models/ProblemSet";
+import {
+  DEFAULT_PROBLEM_COUNT,
+  type SetOptions,
+  type SetWithProblems,
+} from "../../src/models/ProblemSet";
 
 export interface SampleSetOptions extends Partial<SetOptions> {
   /** Replaces the generated problems. See `parseProblem` for the notation. */
@@ -49,7 +53,7 @@ export function insertSampleSet(
   const options: SetOptions = {
     kind: contents?.[0]?.elapsedMinutes ? "elapsed" : "reading",
     unit: "five",
-    count: contents?.length ?? 10,
+    count: contents?.length ?? DEFAULT_PROBLEM_COUNT,
     showMinuteNumbers: false,
     targetCause: null,
     ...overrides,

@@ -7,7 +7,7 @@ import { AppText } from "../../../components/AppText";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { useAnimatedNumber } from "../../../hooks/useAnimatedNumber";
 import { layoutStyles } from "../../../theme/layoutStyles";
-import { radius, spacing, touchTarget } from "../../../theme/spacing";
+import { radius, touchTarget } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/themes";
 import { COMPACT_FONT_SCALE_LIMIT } from "../../../theme/typography";
 import { useHoldGesture } from "../hooks/useHoldGesture";
@@ -21,7 +21,7 @@ interface SolvingHeaderProps {
   onExit(): void;
 }
 
-/** The bar doubles as the hold's progress, since a finger covers the button. */
+/** During a hold the bar shows the hold's progress, since a finger covers the button. */
 export function SolvingHeader({
   questionNumber,
   questionCount,
@@ -35,7 +35,7 @@ export function SolvingHeader({
     useHoldGesture(onExit);
 
   return (
-    <View style={styles.header}>
+    <View style={layoutStyles.row}>
       <View style={layoutStyles.fill}>
         <AppText
           variant="titleMedium"
@@ -95,7 +95,6 @@ export function SolvingHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: "center", flexDirection: "row", gap: spacing.md },
   title: { marginBottom: 2 },
   exitButton: {
     alignItems: "center",
